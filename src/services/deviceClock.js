@@ -1,0 +1,6 @@
+import { getCalendars } from 'expo-localization';
+
+export const deviceClock = {
+  now: () => Date.now(),
+  zone: () => getCalendars()[0].timeZone,
+};

@@ -1,0 +1,64 @@
+// The Notifier for the browser preview. It rings only while the tab is open.
+import { shiftDay } from '../../rules/days';
+import { instantAt, wallClockAt } from '../../rules/wallClock';
+import { createObservable } from '../observable';
+
+// Timers stand still while a computer sleeps, so the clock is read again this often.
+const LONGEST_WAIT_MS = 30_000;
+
+const STATUS_OF = { granted: 'granted', denied: 'denied', default: 'undetermined' };
+
+export function createNotifier(clock) {
+  const items = new Map();
+  const opened = createObservable(null);
+  let timer;
+
+  const status = () => STATUS_OF[window.Notification.permission];
+
+  function nextDailyRing(time) {
+    const { day } = wallClockAt(clock.now(), clock.zone());
+    const rings = [day, shiftDay(day, 1)].map((day) => instantAt({ day, time }, clock.zone()));
+    return new Date(rings.find((instant) => instant > clock.now())).toISOString();
+  }
+
+  function ringDue() {
+    for (const item of items.values()) {
+      if (Date.parse(item.fireAt) > clock.now()) continue;
+      if (item.repeat === 'daily')
+        items.set(item.id, { ...item, fireAt: nextDailyRing(item.time) });
+      else items.delete(item.id);
+      new window.Notification(item.title, { body: item.body }).onclick = () => {
+        window.focus();
+        opened.set({ ...item });
+      };
+    }
+    wait();
+  }
+
+  function wait() {
+    clearTimeout(timer);
+    if (items.size === 0) return;
+    const delays = [...items.values()].map((item) => Date.parse(item.fireAt) - clock.now());
+    timer = setTimeout(ringDue, Math.min(LONGEST_WAIT_MS, ...delays));
+  }
+
+  return {
+    getPermissionStatus: async () => status(),
+    requestPermission: async () => STATUS_OF[await window.Notification.requestPermission()],
+    async schedule(item) {
+      if (status() !== 'granted') return false;
+      items.set(item.id, item);
+      wait();
+      return true;
+    },
+    cancel: async (id) => void items.delete(id),
+    cancelAll: async () => items.clear(),
+    async listScheduled() {
+      ringDue();
+      return [...items.values()];
+    },
+    nameChannels: async () => {},
+    openSettings: async () => false,
+    onOpened: (listener) => opened.subscribe(() => listener(opened.get())),
+  };
+}

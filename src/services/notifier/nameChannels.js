@@ -1,0 +1,2 @@
+/** Only Android sorts notifications into channels. */
+export const nameChannels = async () => {};
