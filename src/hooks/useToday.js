@@ -1,0 +1,3 @@
+import { useWatch } from '../contexts/PlannerContext';
+
+export const useToday = () => useWatch('dayView', (view) => view.today);
