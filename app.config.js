@@ -43,7 +43,7 @@ module.exports = {
       {
         image: './assets/splash.png',
         imageWidth: 128,
-        backgroundColor: '#F8F9FA',
+        backgroundColor: '#F4F6F9',
         dark: { backgroundColor: '#121212' },
       },
     ],

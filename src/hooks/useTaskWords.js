@@ -14,16 +14,15 @@ function reminderWords(task, { t, shortDay, clockTime }) {
 export function useTaskWords(task) {
   const wording = useWording();
   const { t } = wording;
-  const fields = {
-    status: t(`status.${task.status}`),
+  const status = `${t('field.status')}: ${t(`status.${task.status}`)}`;
+  // In the order shown, so that voice control finds the row by what is written on it.
+  const marks = {
     priority: t(`priority.${task.priority}`),
     category: useCategoryName(task.categoryId) || null,
     reminder: reminderWords(task, wording),
+    moved: task.movedCount >= 2 ? t('task.moved', { times: task.movedCount }) : null,
     note: firstLine(task.note) || null,
   };
-  const moved = task.movedCount >= 2 ? t('task.moved', { times: task.movedCount }) : null;
-  const named = Object.entries(fields).map(
-    ([name, text]) => text && `${t(`field.${name}`)}: ${text}`,
-  );
-  return { ...fields, moved, spoken: [task.title, ...named, moved].filter(Boolean).join(', ') };
+  const spoken = [task.title, ...Object.values(marks), status].filter(Boolean).join(', ');
+  return { ...marks, status, spoken };
 }

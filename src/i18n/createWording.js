@@ -23,6 +23,7 @@ export function createWording({ t, language, uses24Hours, year }) {
     shortDay,
     longDay: (day) => capitalised(dayAs('long', day)),
     weekday: (day) => capitalised(writeDay(day, 'EEE')),
+    dayInWeek: (day) => capitalised(writeDay(day, t('date.inWeek'))),
     clockTime: (time) => (uses24Hours ? time : write(`2001-01-01T${time}`, t('date.twelveHours'))),
     /** Words for a message from the rules or services: `{ key, values?, day? }`. */
     say: ({ key, values, day }) => t(key, { ...values, date: day && shortDay(day) }),

@@ -3,7 +3,7 @@
 import { shiftDay } from './days';
 import { isOpen, isOverdue, PRIORITIES } from './task';
 
-export function rememberedPer(compute) {
+function rememberedPer(compute) {
   const answers = new WeakMap();
   return (subject) => {
     if (!answers.has(subject)) answers.set(subject, compute(subject));
@@ -36,10 +36,12 @@ export const inListOrder = (a, b) =>
 
 export const tasksOn = (pages, day) => datedOn(pages, day).sort(inListOrder);
 
+const openByNewestDate = rememberedPer((pages) =>
+  [...openTasks(pages)].sort((a, b) => ascending(b.date, a.date) || inListOrder(a, b)),
+);
+
 export const overdueTasks = (pages, today) =>
-  openTasks(pages)
-    .filter((task) => isOverdue(task, today))
-    .sort((a, b) => ascending(b.date, a.date) || inListOrder(a, b));
+  openByNewestDate(pages).filter((task) => isOverdue(task, today));
 
 /** The day's pending tasks plus those that are overdue on that day. */
 export const pendingCount = (pages, day) =>

@@ -7,11 +7,9 @@ export function categoryFault(record) {
   return isStamp(record.lastUsedAt) ? null : 'lastUsedAt';
 }
 
-export const cleanCategoryName = (text) => cleanLine(text).replace(/\s+/g, ' ');
-
 // Upper case joins i and ı; lower case then turns İ into i and a dot, which is dropped.
 const matchKey = (name) =>
-  cleanCategoryName(name.replace(/[\u200B\uFE0F]/g, ''))
+  cleanLine(name.replace(/[\u200B\uFE0F]/g, ''))
     .toUpperCase()
     .toLowerCase()
     .replace(/i\u0307/g, 'i');
@@ -30,7 +28,7 @@ export function suggestCategories(categories, typed) {
 }
 
 export function renameProblem(categories, id, typed) {
-  const name = cleanCategoryName(typed);
+  const name = cleanLine(typed);
   if (name === '') return { key: 'problem.nameMissing' };
   const others = categories.filter((category) => category.id !== id);
   if (categoryNamed(others, name)) return { key: 'problem.nameTaken' };

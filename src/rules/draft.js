@@ -1,5 +1,4 @@
 // A draft is the editor's form: a task as typed, before it is cleaned and checked.
-import { cleanCategoryName } from './categories';
 import { FIRST_DAY, isDay, isTime, joinDayTime, LAST_DAY, splitDayTime } from './days';
 import { isAhead, reminderFollows, withFields } from './taskChanges';
 import { cleanLine, cleanNote, lengthProblem, LIMITS } from './text';
@@ -39,10 +38,13 @@ const onceOf = (draft) => ({ day: draft.onceDay, time: draft.onceTime });
 
 /** Sets the date, taking a one-time reminder along as a move does. */
 export function draftOnDate(draft, date, moment) {
+  if (!isPlannable(date)) return { ...draft, date };
+  if (draft.reminderType !== 'once') {
+    const { day, time } = suggestedReminder(date, moment);
+    return { ...draft, date, onceDay: day, onceTime: time };
+  }
   const follows =
-    isPlannable(date) &&
-    isTime(draft.onceTime) &&
-    reminderFollows(onceOf(draft), draft.date, date, moment);
+    isTime(draft.onceTime) && reminderFollows(onceOf(draft), draft.date, date, moment);
   return { ...draft, date, onceDay: follows ? date : draft.onceDay };
 }
 
@@ -50,7 +52,7 @@ const cleaned = (draft) => ({
   title: cleanLine(draft.title),
   date: draft.date,
   priority: draft.priority,
-  category: cleanCategoryName(draft.category),
+  category: cleanLine(draft.category),
   note: cleanNote(draft.note),
   reminderType: draft.reminderType,
   reminderAt: draft.reminderType === 'once' ? joinDayTime(draft.onceDay, draft.onceTime) : null,

@@ -11,13 +11,8 @@ export const isBlank = (text) => !VISIBLE.test(text);
 
 const tidy = (text) => (isBlank(text) ? '' : text.normalize('NFC').trim());
 
-/** Joins pasted lines with one space each. */
-export const cleanLine = (text) =>
-  text
-    .split(/[\n\r\t\v\f\u0085\u2028\u2029]/)
-    .map(tidy)
-    .filter(Boolean)
-    .join(' ');
+/** Line breaks and runs of spaces become one space. */
+export const cleanLine = (text) => tidy(text.replace(/[\s\u0085]+/g, ' '));
 
 export const cleanNote = (text) => tidy(text.replace(/\r\n?/g, '\n'));
 

@@ -4,10 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect } from 'react';
 import { useTheme } from 'react-native-paper';
-import { usePlanner } from '../contexts/PlannerContext';
 import { useWording } from '../contexts/WordingContext';
+import { useNotificationTap } from '../hooks/useNotificationTap';
 import { AllTasks } from './AllTasks';
 import { Settings } from './Settings';
 import { Today } from './Today';
@@ -19,13 +18,8 @@ const SCREEN_OPTIONS = { headerShown: false, animation: 'none', cardStyle: { fle
 export function ScreenStack() {
   const { t } = useWording();
   const { colors } = useTheme();
-  const { lastOpened } = usePlanner();
   const navigation = useNavigationContainerRef();
-
-  useEffect(
-    () => lastOpened.subscribe(() => navigation.canGoBack() && navigation.goBack()),
-    [lastOpened, navigation],
-  );
+  useNotificationTap(() => navigation.canGoBack() && navigation.goBack());
 
   return (
     <NavigationContainer

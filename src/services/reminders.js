@@ -22,10 +22,18 @@ function oneAtATime(job) {
   };
 }
 
+/** Rejects only once every call has ended, so that one failure costs no other reminder. */
+async function tryEvery(items, call) {
+  const calls = items.map(async (item) => call(item));
+  await Promise.allSettled(calls);
+  await Promise.all(calls);
+}
+
 /** Keeps the Notifier's schedule equal to the plan, and knows the permission. */
 export function createReminders({ store, notifier, timekeeper, toasts, locale }) {
   const status = createObservable({ permission: null, waiting: 0 });
   let asking = false;
+  let lastRebuildFailed = false;
 
   const translator = () =>
     i18n.getFixedT(languageFor(store.get().settings.language, locale.get().language));
@@ -55,15 +63,18 @@ export function createReminders({ store, notifier, timekeeper, toasts, locale })
     const plan = planReminders({ ...store.get(), moment: timekeeper.now(), t });
     const { toCancel, toSchedule, waiting } = rebuildSteps(held, plan);
     patch(status, { waiting });
-    // Every call is tried and awaited, so one failure costs no other reminder.
-    const results = [
-      ...(await Promise.allSettled(toCancel.map((item) => notifier.cancel(item.id)))),
-      ...(await Promise.allSettled(toSchedule.map((item) => notifier.schedule(item)))),
-    ];
-    if (results.some((result) => result.status === 'rejected')) reportFailure();
+    await tryEvery(toCancel, (item) => notifier.cancel(item.id)).finally(() =>
+      tryEvery(toSchedule, (item) => notifier.schedule(item)),
+    );
   }
 
-  const rebuild = oneAtATime(() => rebuildOnce().catch(reportFailure));
+  const reportIfFailed = () => lastRebuildFailed && reportFailure();
+
+  const rebuild = oneAtATime(async () => {
+    lastRebuildFailed = false;
+    await rebuildOnce().catch(() => (lastRebuildFailed = true));
+    reportIfFailed();
+  });
 
   async function ask() {
     if ((await readPermission()) !== 'undetermined') return;
@@ -88,5 +99,5 @@ export function createReminders({ store, notifier, timekeeper, toasts, locale })
   }
 
   const { get, subscribe } = status;
-  return { get, subscribe, rebuild, askPermission, openSystemSettings };
+  return { get, subscribe, rebuild, reportIfFailed, askPermission, openSystemSettings };
 }

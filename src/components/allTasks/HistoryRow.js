@@ -19,7 +19,7 @@ export const HistoryRow = memo(function HistoryRow({ task, part, height }) {
         onPress={() => layers.open(TaskEditor, { task })}
         style={styles.row}
       >
-        <StatusGlyph status={task.status} />
+        <StatusGlyph readOnly status={task.status} />
         <TaskSummary compact task={task} words={words} />
       </Tap>
     </Panel>

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { CORNER, SPACE } from '../../constants/metrics';
+import { CORNER, raised, SPACE } from '../../constants/metrics';
 
 /** A softly raised card. A virtualised list draws one in parts: a top, middles and a bottom. */
 export function Panel({ part = 'whole', fill = 'card', style, ...rest }) {
   const { colors } = useTheme();
-  const raised = part === 'whole' || part === 'bottom';
+  const closes = part === 'whole' || part === 'bottom';
   const divided = part === 'middle' || part === 'bottom';
   return (
     <View
@@ -13,7 +13,7 @@ export function Panel({ part = 'whole', fill = 'card', style, ...rest }) {
         styles.panel,
         styles[part],
         { backgroundColor: colors[fill] },
-        raised && { boxShadow: `0 2px 3px -1px ${colors.shade}` },
+        closes && raised(colors),
         divided && { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
         style,
       ]}

@@ -15,11 +15,19 @@ export function CategorySuggestions({ typed, onChoose }) {
       contentContainerStyle={styles.strip}
       data={suggestCategories(categories, typed)}
       renderItem={({ item: { name } }) => (
-        <ChoiceChip label={name} selected={name === typed} onPress={() => onChoose(name)} />
+        <ChoiceChip
+          label={name}
+          selected={name === typed}
+          onPress={() => onChoose(name)}
+          style={styles.chip}
+        />
       )}
     />
   );
 }
 
-// The strip keeps its height when nothing matches, so the field stays put under the typing.
-const styles = StyleSheet.create({ strip: { minHeight: 54, gap: SPACE.sm, paddingTop: SPACE.xs } });
+const styles = StyleSheet.create({
+  // The strip keeps its height when nothing matches, so the field stays put under the typing.
+  strip: { minHeight: 54, gap: SPACE.sm, paddingTop: SPACE.xs },
+  chip: { maxWidth: 280 },
+});

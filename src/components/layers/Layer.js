@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { MOTION_MS } from '../../constants/metrics';
 import { useBack } from '../../hooks/useBack';
 import { useLayerFocus } from '../../hooks/useLayerFocus';
+import { useNotificationTap } from '../../hooks/useNotificationTap';
 
 function Backdrop({ onPress }) {
   const { colors, animation } = useTheme();
@@ -28,6 +29,7 @@ export function Layer({ label, testID, onDismiss, placement, style, children }) 
   const { colors } = useTheme();
   const panelRef = useRef(null);
   useBack(onDismiss);
+  useNotificationTap(onDismiss);
   useLayerFocus(panelRef);
 
   return (

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ADD_BUTTON_SIZE, COLUMN, CORNER, SPACE } from '../../constants/metrics';
+import { ADD_BUTTON_SIZE, COLUMN, CORNER, floating, SPACE } from '../../constants/metrics';
 import { useOpenLayers } from '../../contexts/LayersContext';
 import { usePlanner, useWatch } from '../../contexts/PlannerContext';
 import { useWording } from '../../contexts/WordingContext';
@@ -29,7 +29,11 @@ function Toast({ toast }) {
   }, [toast, message, raiseShield]);
 
   return (
-    <View ref={toastRef} testID="toast" style={[styles.toast, { backgroundColor }]}>
+    <View
+      ref={toastRef}
+      testID="toast"
+      style={[styles.toast, { backgroundColor }, floating(colors)]}
+    >
       <View style={styles.words}>
         <Label variant="labelLarge" tone={ink}>
           {message}

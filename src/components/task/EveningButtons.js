@@ -23,7 +23,7 @@ export function EveningButtons({ task, onStatus, onTomorrow, onNote }) {
         style={styles.button}
       >
         <Glyph name={icon} size={18} tone={ink} />
-        <Label variant="labelMedium" tone={settled ? ink : 'onSurface'}>
+        <Label variant="labelMedium" tone={settled ? ink : 'onSurface'} style={styles.label}>
           {t(key)}
         </Label>
       </Tap>
@@ -51,5 +51,7 @@ export function EveningButtons({ task, onStatus, onTomorrow, onNote }) {
 const styles = StyleSheet.create({
   buttons: { gap: 6, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
   pair: { flexGrow: 1, gap: 6 },
-  button: { flexGrow: 1, minWidth: 63, padding: 2 },
+  button: { flexGrow: 1, padding: 2 },
+  // As wide as the longest label, so that the four buttons come out equal.
+  label: { minWidth: 59, textAlign: 'center' },
 });

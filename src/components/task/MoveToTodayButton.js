@@ -8,9 +8,10 @@ import { Tap } from '../common/Tap';
 export function MoveToTodayButton({ task, onPress }) {
   const { t, shortDay } = useWording();
   const date = shortDay(task.date);
+  const toToday = `→ ${t('day.today')}`;
   return (
     <Tap
-      aria-label={`${t('overdue.moveOne')}, ${task.title}, ${date}`}
+      aria-label={`${t('overdue.moveOne')}, ${task.title}, ${date} ${toToday}`}
       onPress={onPress}
       style={styles.button}
     >
@@ -18,7 +19,7 @@ export function MoveToTodayButton({ task, onPress }) {
         {date}
       </Label>
       <Label variant="labelMedium" tone="primary">
-        {t('overdue.moveOne')}
+        {toToday}
       </Label>
     </Tap>
   );

@@ -6,4 +6,9 @@ const LOOKS = {
   notDone: { name: 'close-circle', tone: 'warning' },
 };
 
-export const StatusGlyph = ({ status }) => <Glyph size={26} {...LOOKS[status]} />;
+const WAITING = { name: 'clock-outline', tone: 'outline' };
+
+/** `readOnly` avoids the empty circle, which would invite a tick. */
+export const StatusGlyph = ({ status, readOnly }) => (
+  <Glyph size={26} {...(readOnly && status === 'pending' ? WAITING : LOOKS[status])} />
+);

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { useLayers } from '../../contexts/LayersContext';
 import { usePlanner } from '../../contexts/PlannerContext';
-import { useWording } from '../../contexts/WordingContext';
 import { useTaskWords } from '../../hooks/useTaskWords';
 import { statusAfterMarkTap } from '../../rules/taskChanges';
 import { Tap } from '../common/Tap';
@@ -17,14 +16,13 @@ import { SwipeToFinish } from './SwipeToFinish';
 import { TaskSummary } from './TaskSummary';
 
 /** A task on the Today screen. No change of status alters its height. */
-export const TaskRow = memo(function TaskRow({ task, mode, section, position }) {
-  const { t } = useWording();
+export const TaskRow = memo(function TaskRow({ task, mode, section }) {
   const { actions } = usePlanner();
   const layers = useLayers();
   const words = useTaskWords(task);
   const rowRef = useRef(null);
 
-  const spot = () => ({ section, position, height: rowRef.current.getBoundingClientRect().height });
+  const spot = () => ({ section, height: rowRef.current.getBoundingClientRect().height });
   const setStatus = (status) => actions.setStatus(task, status, spot());
 
   const face = (
@@ -33,7 +31,7 @@ export const TaskRow = memo(function TaskRow({ task, mode, section, position }) 
         <Tap
           role="checkbox"
           aria-checked={task.status === 'done'}
-          aria-label={`${t('field.status')}: ${words.status}, ${task.title}`}
+          aria-label={`${words.status}, ${task.title}`}
           onPress={() => setStatus(statusAfterMarkTap(task, mode))}
           style={styles.mark}
         >

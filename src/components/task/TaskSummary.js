@@ -7,7 +7,7 @@ import { Wrap } from '../common/Wrap';
 
 const PRIORITY_DOTS = {
   high: { icon: 'arrow-up-circle', tone: 'error' },
-  medium: { icon: 'circle-slice-4', iconTone: 'warning' },
+  medium: { icon: 'circle', iconTone: 'warning' },
   low: { icon: 'arrow-down-circle-outline' },
 };
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ADD_BUTTON_SIZE, SPACE } from '../../constants/metrics';
+import { ADD_BUTTON_SIZE, floating, SPACE } from '../../constants/metrics';
 import { useLayers } from '../../contexts/LayersContext';
 import { usePlanner } from '../../contexts/PlannerContext';
 import { useWording } from '../../contexts/WordingContext';
@@ -21,7 +21,7 @@ export function AddTaskButton() {
       aria-label={t('today.addTask')}
       fill="primary"
       onPress={() => layers.open(TaskEditor, { day: dayView.get().day })}
-      style={[styles.button, { bottom, boxShadow: `0 3px 8px 1px ${colors.shade}` }]}
+      style={[styles.button, { bottom }, floating(colors)]}
     >
       <Glyph name="plus" size={28} tone="onPrimary" />
     </Tap>

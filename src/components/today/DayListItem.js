@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { usePlanner } from '../../contexts/PlannerContext';
 import { useWording } from '../../contexts/WordingContext';
+import { Label } from '../common/Label';
 import { LabelButton } from '../common/LabelButton';
 import { Panel } from '../common/Panel';
 import { NoTasks } from '../task/NoTasks';
@@ -9,7 +11,6 @@ import { TaskRow } from '../task/TaskRow';
 import { ClosingLine } from './ClosingLine';
 import { GapLine } from './GapLine';
 import { OverdueHeader } from './OverdueHeader';
-import { memo } from 'react';
 
 function ShowAllButton({ count }) {
   const { t } = useWording();
@@ -34,6 +35,15 @@ function MoveRestButton() {
   );
 }
 
+function DayHeading() {
+  const { t } = useWording();
+  return (
+    <Label role="heading" variant="titleSmall" bold style={styles.heading}>
+      {t('today.heading')}
+    </Label>
+  );
+}
+
 function EmptyDay({ day }) {
   const { t } = useWording();
   return <NoTasks title={t('today.empty')} day={day} />;
@@ -44,6 +54,7 @@ const BY_TYPE = {
   task: TaskRow,
   gap: GapLine,
   showAll: ShowAllButton,
+  dayHeading: DayHeading,
   empty: EmptyDay,
   moveRest: MoveRestButton,
   closing: ClosingLine,
@@ -56,4 +67,7 @@ export const DayListItem = memo(function DayListItem({ type, part, ...fields }) 
   return part ? <Panel part={part}>{content}</Panel> : content;
 });
 
-const styles = StyleSheet.create({ ending: { marginBottom: SPACE.gutter } });
+const styles = StyleSheet.create({
+  heading: { marginBottom: SPACE.sm, paddingHorizontal: SPACE.md },
+  ending: { marginBottom: SPACE.gutter },
+});

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { MODE_ICONS } from '../../constants/icons';
 import { SPACE } from '../../constants/metrics';
 import { usePlanner, useWatch } from '../../contexts/PlannerContext';
 import { useWording } from '../../contexts/WordingContext';
@@ -7,7 +8,6 @@ import { MODES } from '../../rules/settings';
 import { LabelButton } from '../common/LabelButton';
 import { Segments } from '../common/Segments';
 import { Wrap } from '../common/Wrap';
-import { MODE_ICONS } from '../../constants/icons';
 
 export function ModeBar() {
   const { t } = useWording();

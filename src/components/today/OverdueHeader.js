@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { SPACE } from '../../constants/metrics';
 import { usePlanner } from '../../contexts/PlannerContext';
 import { useWording } from '../../contexts/WordingContext';
@@ -10,12 +11,13 @@ import { Wrap } from '../common/Wrap';
 
 export function OverdueHeader({ count, open }) {
   const { t } = useWording();
+  const { colors } = useTheme();
   const { actions, dayView } = usePlanner();
   // With only gaps left, the button keeps its room, so that the header keeps its height.
   const emptied = count === 0;
 
   return (
-    <Wrap style={styles.header}>
+    <Wrap style={[styles.header, { backgroundColor: colors.warningContainer }]}>
       <Tap
         testID="overdue-header"
         aria-label={`${t('overdue.title')}, ${count}`}

@@ -19,12 +19,12 @@ const MARKS = {
 };
 
 const WeekDay = memo(function WeekDay({ day, selected }) {
-  const { t, weekday, longDay } = useWording();
+  const { t, weekday, dayInWeek } = useWording();
   const { colors } = useTheme();
   const { dayView } = usePlanner();
   const isToday = useToday() === day;
   const mark = useWatch('store', ({ pages }) => dayMark(pages, day));
-  const spoken = [longDay(day), isToday && t('day.today'), t(`dayMark.${mark}`)];
+  const spoken = [dayInWeek(day), isToday && t('day.today'), t(`dayMark.${mark}`)];
 
   return (
     <Tap

@@ -1,4 +1,5 @@
 // The one-tap actions. Each shows a toast with Undo.
+import { positionOf } from '../../rules/dayList';
 import { isOverdue } from '../../rules/task';
 import { movedTo, tomorrowFor, withStatus } from '../../rules/taskChanges';
 import { outcomesOf } from '../store/createStore';
@@ -14,10 +15,11 @@ export function createCheckInActions({ store, timekeeper, toasts, dayView }) {
     return allSaved(takenBack, toasts, subject);
   }
 
-  /** `spot` is the place and height of a row that this action takes out of its list. */
+  /** `spot` is the section and height of a row that this action takes out of its list. */
   async function settle(task, transform, message, spot) {
+    const position = spot && positionOf(task, spot.section, store.get().pages, dayView.get());
+    const gap = { ...spot, position, taskId: task.id, message };
     const receipts = store.commit(changeTask(task.id, transform));
-    const gap = { ...spot, taskId: task.id, message };
     if (countSteps(receipts) > 0) {
       if (spot) dayView.leaveGap(gap);
       toasts.show({

@@ -34,6 +34,8 @@ export function createEditorActions({ store, timekeeper, toasts, reminders }) {
     const saved = { ...task, ...edits };
     const key = isOverdue(saved, moment.day) ? 'toast.savedOverdue' : 'toast.saved';
     toasts.show({ message: { key, day: saved.date }, subject: saved.title });
+    // The rebuild may have failed before the write ended, and this toast must not hide that.
+    reminders.reportIfFailed();
     if (edits.reminderAt || edits.reminderTime) reminders.askPermission();
     return true;
   }
