@@ -2,16 +2,9 @@
 // answers and a tap costs one page's work however long the history is.
 import { shiftDay } from './days';
 import { isOpen, isOverdue, PRIORITIES } from './task';
+import { remembered } from './remembered';
 
-function rememberedPer(compute) {
-  const answers = new WeakMap();
-  return (subject) => {
-    if (!answers.has(subject)) answers.set(subject, compute(subject));
-    return answers.get(subject);
-  };
-}
-
-const outlineOf = rememberedPer(({ records }) => {
+const outlineOf = remembered(({ records }) => {
   const outline = { first: '9999', last: '', open: [] };
   for (const task of records) {
     if (task.date < outline.first) outline.first = task.date;
@@ -21,7 +14,7 @@ const outlineOf = rememberedPer(({ records }) => {
   return outline;
 });
 
-export const openTasks = rememberedPer((pages) => pages.flatMap((page) => outlineOf(page).open));
+export const openTasks = remembered((pages) => pages.flatMap((page) => outlineOf(page).open));
 
 const datedOn = (pages, day) =>
   pages
@@ -36,18 +29,23 @@ export const inListOrder = (a, b) =>
 
 export const tasksOn = (pages, day) => datedOn(pages, day).sort(inListOrder);
 
-const openByNewestDate = rememberedPer((pages) =>
+const openByNewestDate = remembered((pages) =>
   [...openTasks(pages)].sort((a, b) => ascending(b.date, a.date) || inListOrder(a, b)),
 );
 
 export const overdueTasks = (pages, today) =>
   openByNewestDate(pages).filter((task) => isOverdue(task, today));
 
+const countsFor = (day) => (task) =>
+  isOverdue(task, day) || (task.date === day && task.status === 'pending');
+
+const pendingIn = remembered((page) =>
+  remembered((day) => outlineOf(page).open.filter(countsFor(day)).length, new Map()),
+);
+
 /** The day's pending tasks plus those that are overdue on that day. */
 export const pendingCount = (pages, day) =>
-  openTasks(pages).filter(
-    (task) => isOverdue(task, day) || (task.date === day && task.status === 'pending'),
-  ).length;
+  pages.reduce((sum, page) => sum + pendingIn(page)(day), 0);
 
 export const countOn = (pages, day, status) =>
   datedOn(pages, day).filter((task) => task.status === status).length;

@@ -1,5 +1,6 @@
 const { startingWith } = require('../support/names');
 const { EVENING, ISTANBUL, storedEntries, tasksIn } = require('../support/records');
+const { seedStorage } = require('./seedStorage');
 
 const PHONE = { width: 390, height: 844 };
 
@@ -34,14 +35,12 @@ function driverFor(page) {
 /** Opens the export on a touch phone with the given data, clock and device settings. */
 async function openApp(browser, origin, options = {}) {
   const { at = EVENING, zone = ISTANBUL, permission = 'granted', answer = 'granted' } = options;
-  const stored = Object.entries(storedEntries(options)).map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     viewport: PHONE,
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',
     timezoneId: zone,
-    storageState: { cookies: [], origins: [{ origin, localStorage: stored }] },
     ...options.device,
   });
 
@@ -56,6 +55,7 @@ async function openApp(browser, origin, options = {}) {
   await context.clock.install({ time: new Date(at) });
   await context.addInitScript(replaceNotification, { permission, answer });
   const page = await context.newPage();
+  await seedStorage(page, origin, storedEntries(options));
   await page.goto(origin);
   await page.getByRole('main').waitFor();
   return { ...driverFor(page), context, complaints };

@@ -1,19 +1,17 @@
-import { StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
+import { DefaultTheme, useTheme } from 'react-native-paper';
 
-/** Text in one of the palette's tones. It wraps in a row rather than run past it. */
+/** Text in Paper's type scale and one of the palette's tones. In a row, it wraps to fit. */
 export function Label({ variant = 'bodyMedium', tone = 'onSurface', bold, style, ...rest }) {
   const color = useTheme().colors[tone];
   return (
-    <Text
-      variant={variant}
-      style={[styles.text, bold && styles.bold, { color }, style]}
-      {...rest}
-    />
+    <Text style={[styles[variant], styles.text, bold && styles.bold, { color }, style]} {...rest} />
   );
 }
 
 const styles = StyleSheet.create({
+  // Compiled once here. Paper's own Text sets them inline, which is slower in a long list.
+  ...DefaultTheme.fonts,
   text: { flexShrink: 1, maxWidth: '100%', letterSpacing: 0 },
   bold: { fontWeight: '700' },
 });

@@ -1,18 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { PALETTES } from '../../constants/palettes';
 import { WordingProvider } from '../../contexts/WordingContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useSystemChrome } from '../../hooks/useSystemChrome';
 import { languageFor } from '../../rules/settings';
 
-function paperTheme(scheme, reducedMotion) {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const colors = { ...base.colors, ...PALETTES[scheme] };
-  return { ...base, colors, animation: { scale: reducedMotion ? 0 : 1 } };
-}
+// Importing MD3DarkTheme would bundle all of Paper, so each palette sets every role in use.
+const paperTheme = (scheme, reducedMotion) => ({
+  ...DefaultTheme,
+  dark: scheme === 'dark',
+  colors: { ...DefaultTheme.colors, ...PALETTES[scheme] },
+  animation: { scale: reducedMotion ? 0 : 1 },
+});
 
 /** Applies the chosen theme and language to everything inside. */
 export function Presentation({ settings, locale, year, children }) {

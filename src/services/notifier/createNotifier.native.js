@@ -28,9 +28,13 @@ export function createNotifier() {
     }),
   });
 
+  // Asking the system again for each of 64 items would double the work of a rebuild.
+  let lastSeenGranted = false;
+
   async function getPermissionStatus() {
     const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (status === 'granted') return 'granted';
+    lastSeenGranted = status === 'granted';
+    if (lastSeenGranted) return 'granted';
     // Android can hold the permission while the app's notifications are switched off.
     return canAskAgain && !granted ? 'undetermined' : 'denied';
   }
@@ -39,7 +43,7 @@ export function createNotifier() {
     getPermissionStatus,
     requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
     async schedule({ id, title, body, ...data }) {
-      if ((await getPermissionStatus()) !== 'granted') return false;
+      if (!lastSeenGranted && (await getPermissionStatus()) !== 'granted') return false;
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data, sound: true },

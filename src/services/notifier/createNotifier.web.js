@@ -8,12 +8,22 @@ const LONGEST_WAIT_MS = 30_000;
 
 const STATUS_OF = { granted: 'granted', denied: 'denied', default: 'undetermined' };
 
+// Like a phone's native call, this lets a tap be drawn before the rebuild that follows it.
+const nextTask = () =>
+  new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resolve(port1.close());
+    port2.postMessage(null);
+  });
+
 export function createNotifier(clock) {
   const items = new Map();
   const opened = createObservable(null);
   let timer;
+  // Reading the permission blocks the page, so it is not read again for each item.
+  let lastStatus;
 
-  const status = () => STATUS_OF[window.Notification.permission];
+  const status = () => (lastStatus = STATUS_OF[window.Notification.permission]);
 
   function nextDailyRing(time) {
     const { day } = wallClockAt(clock.now(), clock.zone());
@@ -38,15 +48,18 @@ export function createNotifier(clock) {
   function wait() {
     clearTimeout(timer);
     if (items.size === 0) return;
-    const delays = [...items.values()].map((item) => Date.parse(item.fireAt) - clock.now());
-    timer = setTimeout(ringDue, Math.min(LONGEST_WAIT_MS, ...delays));
+    const soonest = [...items.values()].reduce((a, b) => (a.fireAt < b.fireAt ? a : b));
+    timer = setTimeout(
+      ringDue,
+      Math.min(LONGEST_WAIT_MS, Date.parse(soonest.fireAt) - clock.now()),
+    );
   }
 
   return {
-    getPermissionStatus: async () => status(),
+    getPermissionStatus: () => nextTask().then(status),
     requestPermission: async () => STATUS_OF[await window.Notification.requestPermission()],
     async schedule(item) {
-      if (status() !== 'granted') return false;
+      if (lastStatus !== 'granted' && status() !== 'granted') return false;
       items.set(item.id, item);
       wait();
       return true;
