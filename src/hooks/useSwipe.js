@@ -6,10 +6,9 @@ import { isClearSwipe, startsAtEdge } from '../rules/swipe';
 const SIDEWAYS_SLOP = 24;
 const SCROLL_SLOP = 12;
 
-function createSwipe() {
+function createSwipe(setDragging) {
   const offset = new Animated.Value(0);
   let start = null;
-  let dragging = false;
 
   const travel = (event) => [event.absoluteX - start.absoluteX, event.absoluteY - start.absoluteY];
 
@@ -21,25 +20,22 @@ function createSwipe() {
       .onBegin((event) => {
         start = startsAtEdge(event.absoluteX, Dimensions.get('window').width) ? null : event;
       })
-      .onUpdate((event) => {
-        dragging = true;
-        if (start) offset.setValue(travel(event)[0]);
-      })
+      .onStart(() => setDragging(true))
+      .onUpdate((event) => start && offset.setValue(travel(event)[0]))
       .onEnd((event, completed) => {
         if (completed && start && isClearSwipe(...travel(event))) onSwiped();
-      })
-      .onFinalize(() => {
         offset.setValue(0);
         // A mouse ends its drag with a click, which arrives before this timer.
-        setTimeout(() => (dragging = false));
+        setTimeout(() => setDragging(false));
       });
 
-  return { offset, gestureFor, isDragging: () => dragging };
+  return { offset, gestureFor };
 }
 
 /** A sideways drag that follows the finger and calls `onSwiped` when it clearly means it. */
 export function useSwipe(onSwiped) {
-  const [{ offset, gestureFor, isDragging }] = useState(createSwipe);
+  const [dragging, setDragging] = useState(false);
+  const [{ offset, gestureFor }] = useState(() => createSwipe(setDragging));
   const gesture = useMemo(() => gestureFor(onSwiped), [gestureFor, onSwiped]);
-  return { gesture, offset, isDragging };
+  return { gesture, offset, dragging };
 }

@@ -1,5 +1,5 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { TapShield } from '../components/common/TapShield';
@@ -9,7 +9,6 @@ import { Presentation } from '../components/shell/Presentation';
 import { ToastBar } from '../components/shell/ToastBar';
 import { LayersContext } from '../contexts/LayersContext';
 import { PlannerContext, useWatch } from '../contexts/PlannerContext';
-import { useLaunch } from '../hooks/useLaunch';
 import { useSettings } from '../hooks/useStored';
 import { useToday } from '../hooks/useToday';
 import { createLayerStack } from '../services/layerStack';
@@ -36,10 +35,11 @@ function OpenPlanner() {
   );
 }
 
-/** The app on a `device`: `{ storage, notifier, clock }`. Queued writes outlive a crashed screen. */
-export function Root({ device }) {
-  const { planner, trouble, retry } = useLaunch(device);
+/** The planner runs outside the crash guard, so queued writes outlive a crashed screen. */
+export function Root({ launch }) {
+  const { planner, trouble, retry } = useSyncExternalStore(launch.subscribe, launch.get);
 
+  useEffect(() => planner?.start(), [planner]);
   useEffect(() => {
     if (planner || trouble) hideSplash();
   }, [planner, trouble]);

@@ -153,3 +153,9 @@ test('with 10,000 tasks, an evening action draws no other row and writes one pag
     expect(storage.writes.splice(0)).toEqual(['tasks/99']);
   }
 });
+
+test('launch draws each row once', async () => {
+  useTaskWords.mockClear();
+  await launch({ tasks: manyTasks(3) });
+  expect(useTaskWords).toHaveBeenCalledTimes(3);
+});

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Root } from '../../src/screens/Root';
+import { beginLaunch } from '../../src/services/launch';
 import { startingWith } from './names';
 import { phone } from './phone';
 import { aDevice, settle } from './standIns';
@@ -13,7 +14,7 @@ export async function happen(event) {
 }
 
 export async function launchOn(device) {
-  render(<Root device={device} />);
+  render(<Root launch={beginLaunch(device)} />);
   await happen(() => {});
   return device;
 }

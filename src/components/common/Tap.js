@@ -5,7 +5,7 @@ import { CORNER, TARGET } from '../../constants/metrics';
 import { useTapShield } from './TapShield';
 
 /** Lets a swipeable parent say that a press was only the end of a drag. */
-export const DragContext = createContext(() => false);
+export const DragContext = createContext(false);
 
 /**
  * The base of every control: 48 dp, a role, and feedback when pressed.
@@ -14,10 +14,10 @@ export const DragContext = createContext(() => false);
 export function Tap({ onPress, selected, shielded, fill, style, ...rest }) {
   const { colors } = useTheme();
   const raiseShield = useTapShield();
-  const isDragging = useContext(DragContext);
+  const dragging = useContext(DragContext);
 
   function press() {
-    if (isDragging()) return;
+    if (dragging) return;
     if (shielded) raiseShield();
     onPress();
   }

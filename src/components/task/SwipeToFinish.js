@@ -1,4 +1,4 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import { SPACE } from '../../constants/metrics';
@@ -14,25 +14,31 @@ const REVEAL = {
   extrapolate: 'clamp',
 };
 
+function Ticks({ offset }) {
+  const look = { backgroundColor: useTheme().colors.good, opacity: offset.interpolate(REVEAL) };
+  const tick = <Glyph name="check-bold" size={24} tone="onPrimary" />;
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.ticks, look]}>
+      {tick}
+      {tick}
+    </Animated.View>
+  );
+}
+
 export function SwipeToFinish({ onFinish, children }) {
   const { colors } = useTheme();
-  const { gesture, offset, isDragging } = useSwipe(onFinish);
-  const behind = { backgroundColor: colors.good, opacity: offset.interpolate(REVEAL) };
+  const { gesture, offset, dragging } = useSwipe(onFinish);
   const front = { backgroundColor: colors.card, transform: [{ translateX: offset }] };
-  const tick = <Glyph name="check-bold" size={24} tone="onPrimary" />;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.ticks, behind]}>
-          {tick}
-          {tick}
-        </Animated.View>
+    <>
+      {dragging && <Ticks offset={offset} />}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={front}>
-          <DragContext value={isDragging}>{children}</DragContext>
+          <DragContext value={dragging}>{children}</DragContext>
         </Animated.View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </>
   );
 }
 

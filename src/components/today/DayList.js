@@ -6,6 +6,8 @@ import { usePages } from '../../hooks/useStored';
 import { dayListItems } from '../../rules/dayList';
 import { DayListItem } from './DayListItem';
 
+const SCREENFUL = { morning: 11, evening: 8 };
+
 export function DayList({ header, footer }) {
   const pages = usePages();
   const view = useWatch('dayView');
@@ -27,6 +29,7 @@ export function DayList({ header, footer }) {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={padding}
+      initialNumToRender={SCREENFUL[view.mode]}
       windowSize={11}
     />
   );
