@@ -41,9 +41,11 @@ export function createReminders({ store, notifier, timekeeper, toasts, locale })
   const nameChannels = (t) =>
     notifier.nameChannels({ summary: t('channel.summary'), task: t('channel.task') });
 
-  // The change itself was kept, so its Undo stays on offer.
-  const reportFailure = () =>
+  // An unsaved change is worse news, and stays. A kept change keeps its Undo.
+  function reportFailure() {
+    if (toasts.get()?.failed) return;
     toasts.show({ ...toasts.get(), message: { key: 'toast.notScheduled' }, failed: true });
+  }
 
   async function readPermission() {
     const reported = await notifier.getPermissionStatus();

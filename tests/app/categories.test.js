@@ -31,6 +31,7 @@ test('case 13: names that differ only by case or spaces are one category', async
 test('suggestions come most recently used first, and a category can be cleared', async () => {
   const { storage } = await launch(stored);
   await tap('Sweep');
+  expect(hasButton('Work')).toBe(true);
   await type('Category', 'HO');
   const suggested = screen.getAllByText(/^(Home|Hobby|Work)$/).map((text) => text.props.children);
   expect(suggested).toEqual(['Hobby', 'Home']);

@@ -97,6 +97,13 @@ test('if scheduling throws, the change is kept, and so is its Undo', async () =>
   expect(storage.tasks()).toMatchObject([{ title: 'Run', status: 'pending' }]);
 });
 
+test('a scheduling error does not hide a failed write', async () => {
+  const { notifier, storage } = await launch({ tasks: [aTask('Run')] });
+  notifier.beforeCall = storage.beforeWrite = refuse;
+  await tap('Did it');
+  expect(byId('toast')).toHaveTextContent(/Could not save/);
+});
+
 test('a scheduling error is not hidden by the toast of a slow save', async () => {
   const { notifier, storage } = await launch();
   let finishWrite;

@@ -34,6 +34,16 @@ test('Escape and Back close one layer at a time, and give the focus back', async
   await expect(id('day-title')).toBeVisible();
 });
 
+test('typing continues an existing note, and the caret can still be moved', async ({ open }) => {
+  const { page, button, storedTasks } = await open({ tasks: [aTask('Run', { note: 'Rain' })] });
+  await button('Note').tap();
+  await page.keyboard.type(' again');
+  await page.keyboard.press('Home');
+  await page.keyboard.type('1. ');
+  await button('Save').tap();
+  expect(await storedTasks()).toMatchObject([{ note: '1. Rain again' }]);
+});
+
 test('the browser’s date and time inputs set a task’s day and reminder', async ({ open }) => {
   const { page, button, field, storedTasks } = await open({ device: { locale: 'en-US' } });
   await button('Add task').tap();

@@ -6,7 +6,7 @@ import { Segments } from '../common/Segments';
 import { FormRow } from '../forms/FormRow';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
-import { CategorySuggestions } from './CategorySuggestions';
+import { CategoryField } from './CategoryField';
 import { DateRow } from './DateRow';
 import { DeleteTaskButton } from './DeleteTaskButton';
 import { ReminderRow } from './ReminderRow';
@@ -44,9 +44,7 @@ export function TaskEditor({ task, day, close }) {
           onChange={setter('priority')}
         />
       </FormRow>
-      <TextField {...textProps('category')}>
-        <CategorySuggestions typed={draft.category} onChoose={setter('category')} />
-      </TextField>
+      <CategoryField {...textProps('category')} />
       <ReminderRow draft={draft} problem={problems.reminder} setter={setter} />
       <TextField {...textProps('note')} multiline />
     </FormSheet>

@@ -6,6 +6,8 @@ import { TextField } from './TextField';
 export function OneFieldSheet({ field, initial, problemOf, onSave, ...sheet }) {
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(false);
+  // A browser would start the caret before the text. Once placed, it is left to the user.
+  const [selection, setSelection] = useState({ start: initial.length, end: initial.length });
 
   function save() {
     setTried(true);
@@ -17,6 +19,8 @@ export function OneFieldSheet({ field, initial, problemOf, onSave, ...sheet }) {
       <TextField
         autoFocus
         value={text}
+        selection={text === initial ? selection : undefined}
+        onSelectionChange={() => setSelection(undefined)}
         problem={tried ? problemOf(text) : null}
         onChangeText={setText}
         {...field}

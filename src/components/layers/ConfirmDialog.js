@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { CORNER, SPACE, TARGET } from '../../constants/metrics';
 import { useWording } from '../../contexts/WordingContext';
 import { Label } from '../common/Label';
@@ -9,6 +10,7 @@ import { Layer } from './Layer';
 /** Asks before something is lost. `subject` is the user's own name for it. */
 export function ConfirmDialog({ title, subject, body, confirm, cancel, onConfirm, close }) {
   const { t } = useWording();
+  useEffect(() => Keyboard.dismiss(), []);
 
   function accept() {
     close();

@@ -7,7 +7,7 @@ import { Wrap } from '../common/Wrap';
 
 const PRIORITY_DOTS = {
   high: { icon: 'arrow-up-circle', tone: 'error' },
-  medium: { icon: 'circle', iconTone: 'warning' },
+  medium: { icon: 'record', iconTone: 'primary' },
   low: { icon: 'arrow-down-circle-outline' },
 };
 
