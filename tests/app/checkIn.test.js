@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { useTaskWords } from '../../src/hooks/useTaskWords';
 import {
   aCategory,
@@ -158,4 +160,22 @@ test('launch draws each row once', async () => {
   useTaskWords.mockClear();
   await launch({ tasks: manyTasks(3) });
   expect(useTaskWords).toHaveBeenCalledTimes(3);
+});
+
+test.each([
+  ['a long sideways swipe', 'done', 100, 260, 0, State.END],
+  ['a swipe from the edge', 'pending', 30, 260, 0, State.END],
+  ['a slanted drag', 'pending', 100, 260, 90, State.END],
+  ['a swipe that the system takes over', 'pending', 100, 260, 0, State.CANCELLED],
+])('%s leaves a morning task %s', async (_, status, fromX, absoluteX, absoluteY, state) => {
+  const { storage } = await launch({ tasks: [aTask('Run')], at: MORNING });
+  const { gesture } = byId('task-row').findByType(GestureDetector).props;
+  await happen(() =>
+    fireGestureHandler(gesture, [
+      { state: State.BEGAN, absoluteX: fromX, absoluteY: 0 },
+      { state: State.ACTIVE, absoluteX, absoluteY },
+      { state, absoluteX, absoluteY },
+    ]),
+  );
+  expect(storage.task('Run').status).toBe(status);
 });

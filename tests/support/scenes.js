@@ -58,4 +58,4 @@ const SCENES = {
   },
 };
 
-module.exports = { SCENES, longTitle };
+module.exports = { SCENES };
