@@ -4,6 +4,14 @@ import { shiftDay } from './days';
 import { isOpen, isOverdue, PRIORITIES } from './task';
 import { remembered } from './remembered';
 
+export const ascending = (a, b) => Number(a > b) - Number(a < b);
+
+export const inListOrder = (a, b) =>
+  PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority) ||
+  ascending(a.createdAt, b.createdAt);
+
+const newestDateFirst = (a, b) => ascending(b.date, a.date) || inListOrder(a, b);
+
 const outlineOf = remembered(({ records }) => {
   const outline = { first: '9999', last: '', open: [] };
   for (const task of records) {
@@ -11,30 +19,24 @@ const outlineOf = remembered(({ records }) => {
     if (task.date > outline.last) outline.last = task.date;
     if (isOpen(task)) outline.open.push(task);
   }
+  // Sorting all open tasks then only merges these runs.
+  outline.open.sort(newestDateFirst);
   return outline;
 });
 
-export const openTasks = remembered((pages) => pages.flatMap((page) => outlineOf(page).open));
+export const openTasks = remembered((pages) =>
+  pages.flatMap((page) => outlineOf(page).open).sort(newestDateFirst),
+);
 
 const datedOn = (pages, day) =>
   pages
     .filter((page) => outlineOf(page).first <= day && day <= outlineOf(page).last)
     .flatMap((page) => page.records.filter((task) => task.date === day));
 
-export const ascending = (a, b) => Number(a > b) - Number(a < b);
-
-export const inListOrder = (a, b) =>
-  PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority) ||
-  ascending(a.createdAt, b.createdAt);
-
 export const tasksOn = (pages, day) => datedOn(pages, day).sort(inListOrder);
 
-const openByNewestDate = remembered((pages) =>
-  [...openTasks(pages)].sort((a, b) => ascending(b.date, a.date) || inListOrder(a, b)),
-);
-
 export const overdueTasks = (pages, today) =>
-  openByNewestDate(pages).filter((task) => isOverdue(task, today));
+  openTasks(pages).filter((task) => isOverdue(task, today));
 
 const countsFor = (day) => (task) =>
   isOverdue(task, day) || (task.date === day && task.status === 'pending');

@@ -23,7 +23,7 @@ export function createNotifier(clock) {
   // Reading the permission blocks the page, so it is not read again for each item.
   let lastStatus;
 
-  const status = () => (lastStatus = STATUS_OF[window.Notification.permission]);
+  const status = () => (lastStatus = STATUS_OF[window.Notification?.permission ?? 'denied']);
 
   function nextDailyRing(time) {
     const { day } = wallClockAt(clock.now(), clock.zone());
