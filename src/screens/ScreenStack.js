@@ -29,8 +29,8 @@ export function ScreenStack() {
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Today" component={Today} />
-        <Stack.Screen name="AllTasks" getComponent={() => AllTasks} />
-        <Stack.Screen name="Settings" getComponent={() => Settings} />
+        <Stack.Screen name="AllTasks" component={AllTasks} />
+        <Stack.Screen name="Settings" component={Settings} />
       </Stack.Navigator>
     </NavigationContainer>
   );
