@@ -1,7 +1,7 @@
 import { isTime } from './days';
 
 export const SCHEMA_VERSION = 1;
-export const LANGUAGES = ['tr', 'en', 'es'];
+const LANGUAGES = ['tr', 'en', 'es'];
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
 export const THEME_CHOICES = ['system', 'light', 'dark'];
 export const MODES = ['morning', 'evening'];

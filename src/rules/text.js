@@ -7,7 +7,7 @@ export const countCodePoints = (text) => text.replace(SURROGATE_PAIRS, '_').leng
 
 export const fitsLimit = (text, limit) => text.length <= limit || countCodePoints(text) <= limit;
 
-export const isBlank = (text) => !VISIBLE.test(text);
+const isBlank = (text) => !VISIBLE.test(text);
 
 const tidy = (text) => (isBlank(text) ? '' : text.normalize('NFC').trim());
 

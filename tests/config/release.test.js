@@ -15,7 +15,7 @@ const permissionsIn = ({ android }, { removed }) =>
     .map(({ $ }) => $['android:name']);
 
 function askedByLibraries() {
-  const installed = Object.keys(require('../../package-lock.json').packages);
+  const installed = execFileSync('npm', ['ls', '--all', '--parseable']).toString().split('\n');
   return installed
     .map((folder) => `${folder}/android/src/main/AndroidManifest.xml`)
     .filter((manifest) => existsSync(manifest))
